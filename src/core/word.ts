@@ -3,6 +3,20 @@
 export const LANGUAGES = ['en', 'zh', 'yue', 'es', 'fr', 'th', 'ja', 'ko', 'de', 'pt'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+/** Tags that browsers and screen readers know. */
+export const LANGUAGE_TAGS: Record<Language, string> = {
+  en: 'en-US',
+  zh: 'zh-CN',
+  yue: 'zh-HK',
+  es: 'es-MX',
+  fr: 'fr-FR',
+  th: 'th-TH',
+  ja: 'ja-JP',
+  ko: 'ko-KR',
+  de: 'de-DE',
+  pt: 'pt-BR',
+};
+
 export const PURPOSES = [
   'travel',
   'work',
