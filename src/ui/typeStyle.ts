@@ -1,0 +1,12 @@
+/** On a phone the fonts are built into the app, and the system scales text. */
+
+import type { TextStyle } from 'react-native';
+
+export function typeStyle(
+  fontFamily: string | undefined,
+  fontSize: number,
+  leading: number,
+  _maxScale?: number,
+): TextStyle {
+  return { fontFamily, fontSize, lineHeight: Math.round(fontSize * leading) };
+}
