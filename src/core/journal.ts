@@ -21,7 +21,8 @@ export function limitEdit(before: string, after: string): string {
   let head = 0;
   while (head < shorter && previous[head] === next[head]) head += 1;
   let tail = 0;
-  while (head + tail < shorter && previous.at(-1 - tail) === next.at(-1 - tail)) tail += 1;
+  while (tail < shorter && head + tail < JOURNAL_LIMIT && previous.at(-1 - tail) === next.at(-1 - tail))
+    tail += 1;
   return [...next.slice(0, JOURNAL_LIMIT - tail), ...next.slice(next.length - tail)].join('');
 }
 

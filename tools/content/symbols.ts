@@ -27,8 +27,8 @@ const NOTATIONS: Record<Language, Notation> = {
   ja: { unit: /[aiueo]\u0304?|[bcdfghjkmnprstvwyz' -]/g },
   ko: { unit: /[abcdeghijklmnoprstuwy -]/g },
   de: {
-    unit: /(?:a[ɪʊ]|ɔʏ|ɛɪ|[ɐiu])\u032f|[aɛɔoœ]\u0303ː?|[aɛeiouyøœ]ː|c\u0327|[pbtdkɡfvszʃʒxhmnŋlʁjwθʔaɛeɪiɔoʊuʏyœøəɐˈˌ ]/g,
-    nucleus: /[aɛeɪiɔoʊuʏyœøəɐ](?!\u032f)/g,
+    unit: /(?:a[ɪʊ]|ɔʏ|ɛɪ|[ɐiu])\u032f|[aɑɛɔoœ]\u0303ː?|[aɛeiouyøœ]ː|c\u0327|[pbtdkɡfvszʃʒxhmnŋlʁjwθʔaɛeɪiɔoʊuʏyœøəɐˈˌ ]/g,
+    nucleus: /[aɑɛeɪiɔoʊuʏyœøəɐ](?!\u032f)/g,
   },
   pt: { unit: /[ɐeioujw]\u0303|[pbtdkɡfvszʃʒmnɲlʎɾʁjwaɐeɛioɔuˈˌ ]/g, nucleus: /[aɐeɛioɔu]/g },
 };

@@ -8,6 +8,6 @@ import type { Notifier } from './scheduler';
 export const canRemind = !isRunningInExpoGo();
 
 // eslint-disable-next-line @typescript-eslint/no-require-imports
-export const notifier: Notifier = canRemind
-  ? (require('./expoNotifier') as typeof Real).expoNotifier
-  : noNotifier;
+const load = (): typeof Real => require('./expoNotifier');
+
+export const notifier: Notifier = canRemind ? load().expoNotifier : noNotifier;
