@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { weekdaysFrom, weeksOf } from '../../src/core/calendar';
 import { addDays, addMonths, datesOf, isLocalDate, momentAt, weekdayOf } from '../../src/core/dates';

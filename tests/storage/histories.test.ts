@@ -1,6 +1,6 @@
 /** Random lives, played through the real storage layer and through a naive model, must agree at every step. */
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { addDays, momentAt } from '../../src/core/dates';
 import { naiveLearner } from '../support/naiveLearner';
