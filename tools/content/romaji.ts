@@ -31,6 +31,9 @@ const LOAN_SOUNDS = {
   ゔぃ: 'vi',
   ゔぇ: 've',
   ゔぉ: 'vo',
+  んうぃ: 'nwi',
+  んうぇ: 'nwe',
+  んうぉ: 'nwo',
 };
 
 // What a piece of Hepburn may stand for: long vowels, and particles that are spelt unlike their sound.
