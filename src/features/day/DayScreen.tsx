@@ -27,7 +27,7 @@ function Journal({ entry: { date } }: { entry: DayEntry }): JSX.Element {
     <>
       {!!text && (
         <Card>
-          <Text variant="label" tone="soft" role="heading">
+          <Text variant="label" tone="soft" rank={2}>
             {strings.journal.title}
           </Text>
           <Text testID="journal-text" variant="typed" selectable>

@@ -63,7 +63,7 @@ export function OnboardingScreen(): JSX.Element {
         )
       }
     >
-      <Text variant="title" role="heading">
+      <Text variant="title" rank={1}>
         {question}
       </Text>
       {step === 0 && <Text tone="soft">{strings.onboarding.promise}</Text>}

@@ -92,7 +92,7 @@ export function TakeList({ shown: { word, targetLang }, takes, silenced }: TakeL
   });
   return (
     <>
-      <Text variant="heading" role="heading">
+      <Text variant="heading" rank={2}>
         {strings.practice.takes}
       </Text>
       {cards.reverse()}

@@ -22,7 +22,7 @@ import { OutsideSettings } from './OutsideSettings';
 function Section({ title, children }: { title: string; children: ReactNode }): JSX.Element {
   return (
     <View style={[layout.stack, styles.section]}>
-      <Text variant="button" tone="soft" role="heading">
+      <Text variant="button" tone="soft" rank={2}>
         {title}
       </Text>
       {children}

@@ -15,6 +15,8 @@ import { useStrings } from '../../ui/look';
 import { space } from '../../ui/tokens';
 import { useLearner, useNow } from '../learner/store';
 
+const showCalendar = (): void => router.navigate('/calendar');
+
 export function StreakStrip(): JSX.Element {
   const strings = useStrings();
   const now = useNow();
@@ -30,12 +32,8 @@ export function StreakStrip(): JSX.Element {
   const week = Array.from({ length: 7 }, (_, index) => addDays(now.date, index - 6));
 
   return (
-    <Tappable
-      aria-label={`${streak} ${strings.today.streakDays(streak)}`}
-      onPress={() => router.navigate('/calendar')}
-      style={[layout.fill, layout.row]}
-    >
-      <View style={[layout.fill, styles.streak]}>
+    <View style={[layout.fill, layout.row]}>
+      <Tappable onPress={showCalendar} style={[layout.fill, styles.streak]}>
         <Pop active={grew}>
           <Icon name="flame" size={26} filled={done} />
         </Pop>
@@ -47,8 +45,9 @@ export function StreakStrip(): JSX.Element {
             {strings.today.streakDays(streak)}
           </Text>
         </View>
-      </View>
-      <View aria-hidden style={styles.week}>
+      </Tappable>
+      {/* The calendar says the same to a screen reader, with dates. */}
+      <Tappable aria-hidden tabIndex={-1} onPress={showCalendar} style={styles.week}>
         {week.map((date) => {
           const mark = markOf(date, history);
           return (
@@ -62,13 +61,13 @@ export function StreakStrip(): JSX.Element {
             </View>
           );
         })}
-      </View>
-    </Tappable>
+      </Tappable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   streak: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  week: { flexDirection: 'row' },
+  week: { flexDirection: 'row', alignItems: 'center' },
   day: { alignItems: 'center', gap: space.xs, width: 22 },
 });

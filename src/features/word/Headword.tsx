@@ -31,7 +31,7 @@ export function Headword({ form, language }: { form: Form; language: Language })
       <Text
         testID="word"
         variant="word"
-        role="heading"
+        rank={1}
         language={language}
         size={fittedSize(form.text, room, largest, SMALLEST)}
         maxScale={1}

@@ -27,7 +27,7 @@ export function Dialog({ title, text, confirm, cancelLabel, onCancel, children }
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.sheet, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}>
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Text variant="title" role="heading">
+            <Text variant="title" rank={1}>
               {title}
             </Text>
             {text && <Text tone="soft">{text}</Text>}

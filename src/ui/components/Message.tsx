@@ -17,7 +17,7 @@ export function Message({
   return (
     <View style={styles.message}>
       {title && (
-        <Text variant="title" role="heading" centered>
+        <Text variant="title" rank={1} centered>
           {title}
         </Text>
       )}

@@ -42,7 +42,7 @@ export function Screen({
             <IconButton icon="back" label={strings.back} testID="back" onPress={onBack} style={styles.back} />
           )}
           {header ?? (
-            <Text variant={onBack ? 'heading' : 'title'} role="heading" style={layout.fill}>
+            <Text variant={onBack ? 'heading' : 'title'} rank={1} style={layout.fill}>
               {title}
             </Text>
           )}

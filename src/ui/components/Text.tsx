@@ -35,6 +35,8 @@ export interface TextProps extends NativeTextProps, Partial<Omit<Variant, 'leadi
   language?: Language;
   tone?: 'ink' | 'soft' | 'onSolid';
   centered?: boolean;
+  /** Makes it a heading for screen readers. */
+  rank?: 1 | 2;
 }
 
 /** Thai stacks two marks above a letter and one below. */
@@ -48,6 +50,7 @@ export function Text({
   language,
   tone = 'ink',
   centered,
+  rank,
   font,
   size,
   maxScale,
@@ -64,6 +67,7 @@ export function Text({
   return (
     <NativeText
       {...rest}
+      {...(rank && { role: 'heading', 'aria-level': rank })}
       {...{ lang: LANGUAGE_TAGS[shown] }}
       accessibilityLanguage={LANGUAGE_TAGS[shown]}
       maxFontSizeMultiplier={scale}
