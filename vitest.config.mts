@@ -1,5 +1,9 @@
 import { defineConfig } from 'vitest/config';
 
+const project = (name: string, folders: string) => ({
+  test: { name, include: [`tests/${folders}/*.test.ts`], testTimeout: 120_000, hookTimeout: 120_000 },
+});
+
 export default defineConfig({
-  test: { include: ['tests/{core,storage,content,ui}/**/*.test.ts'], testTimeout: 120_000 },
+  test: { projects: [project('logic', '{core,storage,device,content,ui}'), project('native', 'native')] },
 });

@@ -2,7 +2,12 @@
 
 const { readFileSync, writeFileSync, readdirSync } = require('node:fs');
 const { join } = require('node:path');
-const { withFinalizedMod, withGradleProperties } = require('expo/config-plugins');
+const {
+  AndroidConfig,
+  withAndroidStyles,
+  withFinalizedMod,
+  withGradleProperties,
+} = require('expo/config-plugins');
 
 const GRADLE_PROPERTIES = {
   // AsyncStorage stops at 6 MB, which five years of journal and a restore beside them would pass.
@@ -25,6 +30,20 @@ function withProperties(config) {
   });
 }
 
+/** The system draws the time picker and the text handles in the theme's colours. This grey reads on light and dark. */
+function withGreyTheme(config) {
+  const { assignStylesValue, getAppThemeGroup } = AndroidConfig.Styles;
+  return withAndroidStyles(config, (mod) => {
+    assignStylesValue(mod.modResults, {
+      add: true,
+      parent: getAppThemeGroup(),
+      name: 'colorAccent',
+      value: '#767676',
+    });
+    return mod;
+  });
+}
+
 /** Release builds cannot reach the network, but a development build must reach Metro. */
 function allowInternetWhileDeveloping(source) {
   const permission = '<uses-permission android:name="android.permission.INTERNET" tools:node="replace"/>';
@@ -42,7 +61,7 @@ function offerWidgetsToLockScreens(source) {
 }
 
 module.exports = (config) =>
-  withFinalizedMod(withProperties(config), [
+  withFinalizedMod(withGreyTheme(withProperties(config)), [
     'android',
     (mod) => {
       const source = join(mod.modRequest.platformProjectRoot, 'app/src');
