@@ -34,6 +34,9 @@
       .pop {
         animation: swell 380ms ease-out;
       }
+      .eased {
+        transition: height 120ms;
+      }
       @keyframes swell {
         from {
           opacity: 0.3;
@@ -45,8 +48,10 @@
         }
       }
       @media (prefers-reduced-motion: reduce) {
-        .pop {
+        .pop,
+        .eased {
           animation: none;
+          transition: none;
         }
       }
     </style>

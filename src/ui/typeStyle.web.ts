@@ -2,6 +2,8 @@
 
 import { Asset } from 'expo-asset';
 import type { TextStyle } from 'react-native';
+import { typefaceFor } from '../core/typesetting';
+import type { Language } from '../core/word';
 import { FONT_FILES } from './fontFiles';
 
 for (const [family, file] of Object.entries(FONT_FILES)) {
@@ -20,4 +22,15 @@ export function typeStyle(
     fontSize: maxScale ? `min(${scaled}, ${fontSize * maxScale}px)` : scaled,
     lineHeight: `${leading}em`,
   } as unknown as TextStyle;
+}
+
+/** Fetches Today's fonts ahead, so that the word is never first drawn in another language's glyphs. */
+export async function loadTypefaces(target: Language, reference: Language): Promise<void> {
+  const families = [
+    ...(['word', 'text', 'strong', 'phonetic'] as const).map((role) => typefaceFor(target, role)),
+    ...(['heading', 'text', 'strong'] as const).map((role) => typefaceFor(reference, role)),
+  ];
+  await Promise.all(
+    [...document.fonts].filter(({ family }) => families.includes(family)).map((face) => face.load()),
+  );
 }

@@ -132,6 +132,31 @@ test('opening the app reads one pack and no journal', async ({ app, page }) => {
   expect(reads).not.toMatch(/journal|recordings/);
 });
 
+test('from its first frame on, the word is on screen once, in its own font, and never moves', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    window.states = new Set();
+    const look = () => {
+      const words = [...document.querySelectorAll('[data-testid=word]')];
+      const state = words.map((word) => [
+        word.getBoundingClientRect(),
+        document.fonts.check('1px NotoSansJP-Medium'),
+      ]);
+      if (words.length > 0 || window.states.size > 0) window.states.add(JSON.stringify(state));
+    };
+    // Observers run once React has finished a change, which is the soonest that it could be painted.
+    new MutationObserver(look).observe(document, { childList: true, subtree: true });
+  });
+  await app.start({ days: 'v', settings: { targetLang: 'ja' } }, { voices: ['ja-JP'] });
+  await expect(app('word')).toBeVisible();
+  await app('mark-learned').hover();
+  expect(await page.evaluate(() => [...window.states].map(JSON.parse))).toEqual([
+    [[expect.anything(), true]],
+  ]);
+});
+
 test.describe('at the end of a topic', () => {
   const levelFive = packOnDisk('travel').plan.filter(({ level }) => level === 5);
   const finished = { days: 'c'.repeat(levelFive.length), last: '2027-01-05', settings: { level: 5 } };

@@ -38,3 +38,12 @@ for (const [targetLang, lastWord, text, queries] of [
     }
   });
 }
+
+test('scrolling reaches the first word ever served', async ({ app, page }) => {
+  await app.start({ days: 'c'.repeat(60) }, { path: '/words' });
+  await app('word-row').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(app('word-row').last()).toContainText('November 8, 2026', { timeout: 200 });
+  }).toPass({ intervals: [100] });
+});

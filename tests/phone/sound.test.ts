@@ -31,7 +31,7 @@ it('a take is still found after an update moves the document folder', async () =
   };
   await takeData.add(take, recorded.uri);
 
-  const moved = new Directory('file:///mock/after-update');
+  const moved = new Directory('file:///mock/after-update/');
   moved.create({ intermediates: true });
   await new Directory(Paths.document, 'takes').move(moved);
   jest.spyOn(Paths, 'document', 'get').mockReturnValue(moved);

@@ -14,7 +14,7 @@ import { useJournal } from '../journal/store';
 import { useLearner, useNow } from '../learner/store';
 import { GoHome } from '../shell/GoHome';
 import { goBack, useRouteDate } from '../shell/navigation';
-import { LazyTakeList } from '../practice/LazyTakeList';
+import { TakeList } from '../practice/TakeList';
 import { AllLanguages } from '../word/AllLanguages';
 import { MarkLearned } from '../word/MarkLearned';
 import { WithWord } from '../word/WithWord';
@@ -39,7 +39,7 @@ function Journal({ entry: { date } }: { entry: DayEntry }): JSX.Element {
         testID="reflect"
         icon="pen"
         label={strings.word.reflect}
-        onPress={() => router.push(`/journal/${date}`)}
+        onPress={() => router.navigate(`/journal/${date}`)}
       />
     </>
   );
@@ -70,7 +70,7 @@ export function DayScreen(): JSX.Element {
             <>
               <WordCard {...shown} />
               <Journal entry={entry} />
-              <LazyTakeList shown={shown} />
+              <TakeList shown={shown} />
               <AllLanguages word={shown.word} />
             </>
           )}

@@ -37,7 +37,11 @@ function showToday(): void {
 }
 
 export function useOutside(): void {
-  // The timer lets the word be drawn first.
-  useEffect(() => useLearnerStore.subscribe(() => void setTimeout(() => enqueue(sync))), []);
+  useEffect(() => {
+    // The timer lets the screen be drawn first.
+    const syncSoon = (): void => void setTimeout(() => enqueue(sync));
+    syncSoon();
+    return useLearnerStore.subscribe(syncSoon);
+  }, []);
   useEffect(() => notifier.onTap(showToday), []);
 }

@@ -24,7 +24,6 @@ import { WithWord } from '../word/WithWord';
 import { MicrophoneDenied } from './MicrophoneDenied';
 import { saveTake } from './saveTake';
 import { TakeList, durationLabel } from './TakeList';
-import { useTakes } from './useTakes';
 import { Waveform } from './Waveform';
 
 function Reference({
@@ -56,7 +55,6 @@ function Reference({
 
 function Practice({ entry }: { entry: DayEntry }): JSX.Element {
   const strings = useStrings();
-  const takes = useTakes(entry.date);
   const { live, record, stop } = useRecorder();
   const [denied, setDenied] = useState(false);
   useEffect(() => void takeData.sweep().catch(logFailure), []);
@@ -102,7 +100,7 @@ function Practice({ entry }: { entry: DayEntry }): JSX.Element {
         {(shown) => (
           <>
             <Reference shown={shown} silenced={!!live} />
-            {takes.length > 0 && <TakeList shown={shown} takes={takes} silenced={!!live} />}
+            <TakeList shown={shown} silenced={!!live} />
           </>
         )}
       </WithWord>

@@ -15,7 +15,7 @@ import { Text } from '../../ui/components/Text';
 import { useStrings } from '../../ui/look';
 import type { Strings } from '../../ui/strings';
 import { takeData } from '../learner/data';
-import { changeStored } from '../learner/useStored';
+import { changeStored, useStored } from '../learner/useStored';
 import { attempt } from '../shell/notices';
 import { useSpeech } from '../word/useSpeech';
 import type { ShownWord } from '../word/useWord';
@@ -23,7 +23,6 @@ import { Waveform } from './Waveform';
 
 interface TakeListProps {
   shown: ShownWord;
-  takes: Recording[];
   /** While recording, so that the microphone does not pick them up. */
   silenced?: boolean;
 }
@@ -32,7 +31,11 @@ export function durationLabel(strings: Strings, durationMs: number): string {
   return strings.practice.seconds((durationMs / 1000).toFixed(1));
 }
 
-export function TakeList({ shown: { word, targetLang }, takes, silenced }: TakeListProps): JSX.Element {
+export function TakeList({
+  shown: { word, entry, targetLang },
+  silenced,
+}: TakeListProps): JSX.Element | null {
+  const takes = useStored(takeData.on, entry.date);
   const strings = useStrings();
   const speech = useSpeech(targetLang);
   const playing = useRef<AbortController>(null);
@@ -52,6 +55,8 @@ export function TakeList({ shown: { word, targetLang }, takes, silenced }: TakeL
     playing.current?.abort();
     void changeStored(() => takeData.remove(take));
   }
+
+  if (!takes?.length) return null;
 
   const cards = takes.map((take, index) => {
     const name = strings.practice.take(index + 1);

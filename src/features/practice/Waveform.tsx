@@ -2,12 +2,11 @@
 
 import type { JSX } from 'react';
 import { View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { EasedBar } from '../../ui/components/EasedBar';
 import { themedStyles } from '../../ui/look';
-import { motion, radius } from '../../ui/tokens';
+import { radius } from '../../ui/tokens';
 
 const HEIGHT = 44;
-const EASING = { transitionProperty: 'height', transitionDuration: motion.quick } as const;
 
 export function Waveform({
   bars,
@@ -19,18 +18,13 @@ export function Waveform({
   testID: string;
 }): JSX.Element {
   const styles = useStyles();
-  const still = useReducedMotion();
   return (
     <View aria-hidden testID={testID} style={styles.waveform}>
       {bars.map((bar, index) => (
-        <Animated.View
+        <EasedBar
           key={index}
-          style={[
-            styles.bar,
-            faint && styles.faint,
-            { height: Math.max(4, (bar * HEIGHT) / 100) },
-            !still && EASING,
-          ]}
+          height={Math.max(4, (bar * HEIGHT) / 100)}
+          style={[styles.bar, faint && styles.faint]}
         />
       ))}
     </View>

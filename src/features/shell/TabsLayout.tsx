@@ -1,61 +1,16 @@
-/** The four tabs and their bar. */
+/** The four tabs. */
 
-import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { Tabs } from 'expo-router/js-tabs';
 import type { JSX } from 'react';
-import { View } from 'react-native';
-import { Icon } from '../../ui/components/Icon';
-import { layout } from '../../ui/components/layout';
-import { Tappable } from '../../ui/components/Tappable';
-import { Text } from '../../ui/components/Text';
-import { themedStyles, useStrings } from '../../ui/look';
-import { radius, size, space } from '../../ui/tokens';
-
-const TABS = [
-  { route: 'index', name: 'today', icon: 'sun' },
-  { route: 'calendar', name: 'calendar', icon: 'calendar' },
-  { route: 'words', name: 'words', icon: 'list' },
-  { route: 'settings', name: 'settings', icon: 'sliders' },
-] as const;
-
-function TabBar({ state, navigation, insets }: BottomTabBarProps): JSX.Element {
-  const styles = useStyles();
-  const strings = useStrings();
-  return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={[layout.column, styles.tabs]}>
-        {TABS.map(({ route, name, icon }) => {
-          const selected = state.routes[state.index]?.name === route;
-          return (
-            <Tappable
-              key={name}
-              role="tab"
-              aria-selected={selected}
-              testID={`tab-${name}`}
-              onPress={() => navigation.navigate(route)}
-              style={styles.tab}
-            >
-              <View style={[styles.pill, selected && styles.selected]}>
-                <Icon name={icon} tone={selected ? 'ink' : 'soft'} />
-              </View>
-              <Text variant="label" size={12} maxScale={1} tone={selected ? 'ink' : 'soft'} centered>
-                {strings.tabs[name]}
-              </Text>
-            </Tappable>
-          );
-        })}
-      </View>
-    </View>
-  );
-}
+import { TabBar } from './TabBar';
 
 export function TabsLayout(): JSX.Element {
-  return <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} />;
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state, navigation }) => (
+        <TabBar route={state.routes[state.index]?.name} onChoose={navigation.navigate} />
+      )}
+    />
+  );
 }
-
-const useStyles = themedStyles((palette) => ({
-  bar: { borderTopWidth: size.border, borderColor: palette.border, backgroundColor: palette.card },
-  tabs: { flexDirection: 'row', paddingHorizontal: 0 },
-  tab: { flex: 1, alignItems: 'center', paddingTop: 6, paddingBottom: space.xs },
-  pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.round },
-  selected: { backgroundColor: palette.wash },
-}));

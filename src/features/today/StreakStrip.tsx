@@ -1,6 +1,5 @@
 /** The streak and the last seven days, quietly above the word. */
 
-import { router } from 'expo-router';
 import { useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { historyOf, markOf } from '../../core/calendar';
@@ -15,9 +14,7 @@ import { useStrings } from '../../ui/look';
 import { space } from '../../ui/tokens';
 import { useLearner, useNow } from '../learner/store';
 
-const showCalendar = (): void => router.navigate('/calendar');
-
-export function StreakStrip(): JSX.Element {
+export function StreakStrip({ onPress }: { onPress: () => void }): JSX.Element {
   const strings = useStrings();
   const now = useNow();
   const streak = useLearner((learner) => learner.streak.current);
@@ -33,7 +30,7 @@ export function StreakStrip(): JSX.Element {
 
   return (
     <View style={[layout.fill, layout.row]}>
-      <Tappable onPress={showCalendar} style={[layout.fill, styles.streak]}>
+      <Tappable onPress={onPress} style={[layout.fill, styles.streak]}>
         <Pop active={grew}>
           <Icon name="flame" size={26} filled={done} />
         </Pop>
@@ -47,7 +44,7 @@ export function StreakStrip(): JSX.Element {
         </View>
       </Tappable>
       {/* The calendar says the same to a screen reader, with dates. */}
-      <Tappable aria-hidden tabIndex={-1} onPress={showCalendar} style={styles.week}>
+      <Tappable aria-hidden tabIndex={-1} onPress={onPress} style={styles.week}>
         {week.map((date) => {
           const mark = markOf(date, history);
           return (

@@ -1,78 +1,18 @@
-/** Today: the word, and Mark learned within reach. */
+/** Today as a tab: the day counts as viewed once it is in front. */
 
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, type JSX } from 'react';
-import { View } from 'react-native';
-import { Button } from '../../ui/components/Button';
-import { layout } from '../../ui/components/layout';
-import { Message } from '../../ui/components/Message';
-import { Screen } from '../../ui/components/Screen';
-import { useStrings } from '../../ui/look';
-import { act, openDay, useLearner, useLearnerStore, useNow } from '../learner/store';
-import { AllLanguages } from '../word/AllLanguages';
-import { MarkLearned } from '../word/MarkLearned';
-import { WithWord } from '../word/WithWord';
-import { WordCard } from '../word/WordCard';
-import { LevelProgress } from './LevelProgress';
-import { StreakStrip } from './StreakStrip';
-import { TopicComplete } from './TopicComplete';
+import { openDay, useLearner, useNow } from '../learner/store';
+import { Today } from './Today';
 
 export function TodayScreen(): JSX.Element {
-  const strings = useStrings();
   const { date } = useNow();
-  const entry = useLearner(({ days }) => days.get(date));
-  const failed = useLearnerStore((state) => state.failed);
-  const unseen = useIsFocused() && entry?.status === 'assigned';
+  const assigned = useLearner(({ days }) => days.get(date)?.status === 'assigned');
+  const unseen = useIsFocused() && assigned;
 
   useEffect(() => {
     if (unseen) void openDay(true);
   }, [unseen, date]);
 
-  return (
-    <Screen
-      key={date}
-      aboveTabs
-      header={<StreakStrip />}
-      footer={entry && <MarkLearned entry={entry} farewell={strings.today.seeYou} />}
-    >
-      {entry ? (
-        <WithWord entry={entry}>
-          {(shown) => (
-            <>
-              <WordCard {...shown} />
-              <LevelProgress entry={entry} />
-              <View style={layout.wrap}>
-                <Button
-                  testID="practice"
-                  icon="microphone"
-                  label={strings.word.practice}
-                  style={layout.grow}
-                  onPress={() => router.push(`/practice/${date}`)}
-                />
-                <Button
-                  testID="reflect"
-                  icon="pen"
-                  label={strings.word.reflect}
-                  style={layout.grow}
-                  onPress={() => router.push(`/journal/${date}`)}
-                />
-              </View>
-              <AllLanguages word={shown.word} />
-            </>
-          )}
-        </WithWord>
-      ) : failed ? (
-        <Message text={strings.today.notReady}>
-          <Button
-            primary
-            testID="retry"
-            label={strings.tryAgain}
-            onPress={() => act((data) => data.open(true))}
-          />
-        </Message>
-      ) : (
-        <TopicComplete />
-      )}
-    </Screen>
-  );
+  return <Today onOpen={router.navigate} />;
 }

@@ -10,7 +10,7 @@ import { IconButton } from '../../ui/components/IconButton';
 import { layout } from '../../ui/components/layout';
 import { Text } from '../../ui/components/Text';
 import { themedStyles, useStrings } from '../../ui/look';
-import { radius, space } from '../../ui/tokens';
+import { radius, size, space } from '../../ui/tokens';
 import { Example } from './Example';
 import { grammarLine } from './grammarLine';
 import { Headword } from './Headword';
@@ -53,17 +53,18 @@ export function WordCard({ word, entry, targetLang, refLang }: ShownWord): JSX.E
           <Example testID="example" variant="lead" word={word} language={targetLang} />
           <Example testID="example-translation" tone="soft" word={word} language={refLang} />
         </View>
-        {speech.state === 'ready' && (
+        {speech.state !== 'missing' && (
           <View style={styles.exampleButtons}>
-            {SPEECH_RATES.map((rate) => (
-              <IconButton
-                key={rate}
-                testID={`play-example-${rate}`}
-                icon={rate === 'slow' ? 'slow' : 'speaker'}
-                label={strings.word.playExample[rate]}
-                onPress={() => speech.say(plainExample(word.examples[targetLang]), rate)}
-              />
-            ))}
+            {speech.state === 'ready' &&
+              SPEECH_RATES.map((rate) => (
+                <IconButton
+                  key={rate}
+                  testID={`play-example-${rate}`}
+                  icon={rate === 'slow' ? 'slow' : 'speaker'}
+                  label={strings.word.playExample[rate]}
+                  onPress={() => speech.say(plainExample(word.examples[targetLang]), rate)}
+                />
+              ))}
           </View>
         )}
       </View>
@@ -81,5 +82,11 @@ const useStyles = themedStyles((palette) => ({
   },
   middle: { flexGrow: 1, justifyContent: 'center', gap: space.md },
   examples: { gap: space.xs },
-  exampleButtons: { marginRight: -space.sm, marginVertical: -space.xs },
+  // The room is held while voices are looked up, so that nothing jumps.
+  exampleButtons: {
+    width: size.touch,
+    height: 2 * size.touch,
+    marginRight: -space.sm,
+    marginVertical: -space.xs,
+  },
 }));

@@ -16,6 +16,8 @@ import { keysOf, rowsOf, wordOf, type Row } from './rows';
 import { useIndexing } from './useIndexing';
 import { WordRow } from './WordRow';
 
+const SCREENFUL = 10;
+
 export function WordListScreen(): JSX.Element {
   const strings = useStrings();
   const today = useNow().date;
@@ -37,6 +39,14 @@ export function WordListScreen(): JSX.Element {
     if (status !== 'all' && (row.entry.status === 'completed') !== (status === 'learned')) return false;
     const keys = matches && keysOf(row);
     return !matches || (!!keys && matches(keys));
+  }
+
+  // Until the learner scrolls, only a screenful is looked for, so a keystroke costs the same in year five.
+  const filters = `${level} ${status} ${query}`;
+  const [scrolledWith, setScrolledWith] = useState<string | null>(null);
+  const shown: Row[] = [];
+  for (const row of rows) {
+    if (isShown(row) && shown.push(row) === SCREENFUL && scrolledWith !== filters) break;
   }
 
   const all = { value: 'all', label: strings.list.all } as const;
@@ -81,13 +91,16 @@ export function WordListScreen(): JSX.Element {
   return (
     <Screen aboveTabs fixed title={strings.list.title}>
       <FlatList
-        data={rows.filter(isShown)}
+        data={shown}
+        onEndReached={() => setScrolledWith(filters)}
+        onEndReachedThreshold={0.2}
         extraData={arrivals}
-        keyExtractor={(row) => row.entry.date}
+        // Keyed by place, rows are refilled as the results change, which is quicker than making new ones.
+        keyExtractor={(_, index) => String(index)}
         renderItem={({ item }) => <WordRow {...item} word={wordOf(item.entry)} />}
         ListHeaderComponent={controls}
         ListEmptyComponent={<Message text={rows.length > 0 ? strings.list.noMatch : strings.list.empty} />}
-        initialNumToRender={8}
+        initialNumToRender={SCREENFUL}
         maxToRenderPerBatch={6}
         windowSize={5}
         keyboardShouldPersistTaps="handled"

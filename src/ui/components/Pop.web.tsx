@@ -1,4 +1,4 @@
-/** The same swell from public/index.html's keyframes, which keeps Reanimated out of the first screen's code. */
+/** The same swell from public/index.html's keyframes, which keeps Reanimated out of the browser build. */
 
 import type { JSX, ReactNode } from 'react';
 

@@ -1,8 +1,11 @@
 /** The whole app, rendered from its routes on a phone whose clock the test sets. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { createElement } from 'react';
 import { AppState } from 'react-native';
 
+import { Launch } from '../../../src/features/launch/Launch';
+import { useLaunch } from '../../../src/features/launch/store';
 import { useLearnerStore } from '../../../src/features/learner/store';
 import { notify } from '../../../src/features/shell/notices';
 import { storedSample } from '../../../tools/samples/history';
@@ -16,6 +19,7 @@ beforeEach(async () => {
   resetSystem();
   await AsyncStorage.clear();
   useLearnerStore.setState({ phase: 'loading', learner: null });
+  useLaunch.setState(useLaunch.getInitialState());
   notify(null);
   jest.spyOn(AppState, 'addEventListener').mockImplementation((type, listener) => {
     if (type === 'change') appStateListeners.add(listener);
@@ -36,8 +40,9 @@ export async function settle(milliseconds = 100) {
 export async function launch(sample, at = '2027-01-06T08:00Z', initialUrl = '/') {
   jest.setSystemTime(new Date(at));
   if (sample) await AsyncStorage.multiSet(Object.entries(storedSample({ last: '2027-01-06', ...sample })));
-  renderRouter('./app', { initialUrl });
-  await settle();
+  const wrapper = ({ children }) => createElement(Launch, { loadRouter: async () => () => children });
+  renderRouter('./app', { initialUrl, wrapper });
+  await settle(600);
 }
 
 export async function setAppState(state) {
