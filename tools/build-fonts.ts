@@ -8,7 +8,8 @@ import { loadContent } from './content/content';
 
 const WEIGHTS: Record<string, number> = { Regular: 400, Medium: 500, SemiBold: 600, Bold: 700 };
 const ROLES: TextRole[] = ['text', 'strong', 'heading', 'word', 'phonetic'];
-const COMMON = `${String.fromCharCode(...Array.from({ length: 95 }, (_, index) => 32 + index))}·…`;
+// No text holds the last one, but shapers need it: they draw Thai ำ as ํ and า.
+const COMMON = `${String.fromCharCode(...Array.from({ length: 95 }, (_, index) => 32 + index))}·…\u0e4d`;
 
 const words = loadContent('content').entries.map((entry) => entry.word);
 

@@ -54,6 +54,8 @@ export function fittedSize(text: string, width: number, largest: number, smalles
   const unbroken = Math.max(...pieces.map(emWidth));
   // Chinese, Japanese and Thai have no spaces but may break between words, which beats tiny type.
   const breaksFreely = /[\u0e00-\u0e7f\u3040-\u9fff]/.test(text) && width / unbroken < largest / 2.2;
-  const needed = Math.max(breaksFreely ? 0 : unbroken, whole / 1.7);
-  return Math.floor(Math.max(smallest, Math.min(largest, width / needed)));
+  // Two lines are set smaller than one, so that they take about the same room.
+  const onTwoLines = Math.min(0.72 * largest, width / Math.max(breaksFreely ? 0 : unbroken, whole / 1.7));
+  const onOneLine = Math.min(largest, width / whole);
+  return Math.floor(Math.max(smallest, onOneLine > 0.85 * onTwoLines ? onOneLine : onTwoLines));
 }

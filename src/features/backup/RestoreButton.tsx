@@ -4,21 +4,27 @@ import { useState, type JSX } from 'react';
 import type { Backup } from '../../storage/backup';
 import { Button } from '../../ui/components/Button';
 import { Dialog } from '../../ui/components/Dialog';
+import { Tappable } from '../../ui/components/Tappable';
 import { Text } from '../../ui/components/Text';
 import { useStrings } from '../../ui/look';
 import { dayTitle } from '../../ui/strings/dates';
 import { chooseBackup, restore } from './actions';
 
-export function RestoreButton(): JSX.Element {
+export function RestoreButton({ quiet }: { quiet?: boolean }): JSX.Element {
   const strings = useStrings();
   const [backup, setBackup] = useState<Backup | null>(null);
+  const choose = (): void => void chooseBackup().then(setBackup);
   return (
     <>
-      <Button
-        testID="restore"
-        label={strings.backup.restore}
-        onPress={() => chooseBackup().then(setBackup)}
-      />
+      {quiet ? (
+        <Tappable testID="restore" onPress={choose}>
+          <Text variant="button" style={{ textDecorationLine: 'underline' }}>
+            {strings.backup.restore}
+          </Text>
+        </Tappable>
+      ) : (
+        <Button testID="restore" label={strings.backup.restore} onPress={choose} />
+      )}
       {backup && (
         <Dialog
           title={strings.backup.question}

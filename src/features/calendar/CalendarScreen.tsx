@@ -99,6 +99,6 @@ const styles = StyleSheet.create({
   card: { gap: space.sm, paddingHorizontal: 0, paddingVertical: space.sm },
   controls: { flexDirection: 'row', alignItems: 'center' },
   title: { flexShrink: 1 },
-  legend: { justifyContent: 'center', columnGap: space.lg },
-  key: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  legend: { paddingHorizontal: space.lg },
+  key: { flexDirection: 'row', alignItems: 'center', gap: 6, minWidth: '45%', maxWidth: '100%' },
 });

@@ -31,7 +31,7 @@ function Day({ date, history }: { date: LocalDate; history: History }): JSX.Elem
       testID={`day-${date}`}
       aria-label={`${dayTitle(strings, date)}, ${strings.calendar.marks[mark]}`}
       disabled={mark === 'future' || mark === 'beforeStart'}
-      onPress={() => router.push(`/day/${date}`)}
+      onPress={() => router.navigate(`/day/${date}`)}
       style={styles.cell}
     >
       <DayMark mark={mark} diameter={36} day={dateParts(date).day} />

@@ -67,6 +67,7 @@ export function OnboardingScreen(): JSX.Element {
         {question}
       </Text>
       {step === 0 && <Text tone="soft">{strings.onboarding.promise}</Text>}
+      {step === 0 && <RestoreButton quiet />}
       {field ? (
         <Options
           label={question}
@@ -81,7 +82,6 @@ export function OnboardingScreen(): JSX.Element {
           <ReminderControls value={draft} onChange={(change) => useOnboarding.setState(change)} />
         </Card>
       )}
-      {step === 0 && <RestoreButton />}
     </Screen>
   );
 }

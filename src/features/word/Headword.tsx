@@ -45,6 +45,7 @@ export function Headword({ form, language }: { form: Form; language: Language })
         variant="phonetic"
         language="en"
         size={fittedSize(form.romanisation, room, 19, 14)}
+        maxScale={1.5}
         tone="soft"
         centered
       >

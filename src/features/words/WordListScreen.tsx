@@ -9,6 +9,7 @@ import { layout } from '../../ui/components/layout';
 import { Message } from '../../ui/components/Message';
 import { Options } from '../../ui/components/Options';
 import { Screen } from '../../ui/components/Screen';
+import { Text } from '../../ui/components/Text';
 import { useStrings } from '../../ui/look';
 import { space } from '../../ui/tokens';
 import { useLearner, useNow } from '../learner/store';
@@ -75,6 +76,9 @@ export function WordListScreen(): JSX.Element {
           { value: 'open', label: strings.list.notYet },
         ]}
       />
+      <Text variant="label" tone="soft">
+        {strings.list.level}
+      </Text>
       <Options
         compact
         name="level"
@@ -82,7 +86,7 @@ export function WordListScreen(): JSX.Element {
         chosen={level}
         onChoose={setLevel}
         options={[
-          { ...all, label: strings.list.level, spoken: `${strings.list.level}, ${all.label}` },
+          all,
           ...LEVELS.map((value) => ({ value, label: String(value), spoken: strings.level(value) })),
         ]}
       />

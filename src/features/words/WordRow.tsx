@@ -30,7 +30,7 @@ export const WordRow = memo(function WordRow({
       aria-label={[text, translation, details, learned ? strings.word.learned : strings.list.notYet].join(
         ', ',
       )}
-      onPress={() => router.push(`/day/${entry.date}`)}
+      onPress={() => router.navigate(`/day/${entry.date}`)}
       style={[layout.row, styles.row]}
     >
       <View style={layout.fill}>

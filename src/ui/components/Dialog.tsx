@@ -13,6 +13,7 @@ interface DialogProps {
   title: string;
   text?: string;
   confirm?: { label: string; onPress: () => void; disabled?: boolean };
+  /** Names the way back, and makes it the main action. */
   cancelLabel?: string;
   onCancel: () => void;
   children?: ReactNode;
@@ -34,8 +35,13 @@ export function Dialog({ title, text, confirm, cancelLabel, onCancel, children }
             {children}
           </ScrollView>
           <View style={[layout.stack, styles.actions]}>
-            {confirm && <Button primary testID="confirm" {...confirm} />}
-            <Button testID="cancel" label={cancelLabel ?? strings.cancel} onPress={onCancel} />
+            {confirm && <Button primary={!cancelLabel} testID="confirm" {...confirm} />}
+            <Button
+              primary={!!cancelLabel}
+              testID="cancel"
+              label={cancelLabel ?? strings.cancel}
+              onPress={onCancel}
+            />
           </View>
         </View>
       </KeyboardAvoidingView>
