@@ -64,5 +64,7 @@ export function choiceOf(kind: Choice['kind'], level: Level, facts: Facts): Choi
 /** A word's place within its level, counted from 1. */
 export function placeInLevel(entry: DayEntry, plan: readonly Slot[]): { place: number; size: number } {
   const level = plan.filter((slot) => slot.level === entry.level);
-  return { place: level.filter((slot) => slot.seq <= entry.seq).length, size: level.length };
+  // An update may have reordered the plan since the word was served.
+  const { seq } = level.find((slot) => slot.id === entry.wordId) ?? entry;
+  return { place: level.filter((slot) => slot.seq <= seq).length, size: level.length };
 }
