@@ -6,7 +6,7 @@ import type { Form, Language } from './word';
 
 export const MAX_TAKE_MS = 10_000;
 export const MIN_TAKE_MS = 300;
-export const TAKES_PER_DAY = 3;
+const TAKES_PER_DAY = 3;
 export const BAR_COUNT = 32;
 
 const SILENCE_DB = -55;

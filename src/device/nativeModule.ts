@@ -2,7 +2,7 @@
 
 import { requireOptionalNativeModule } from 'expo';
 
-export interface LiveContent {
+interface LiveContent {
   word: string;
   translation: string;
   prompt: string;

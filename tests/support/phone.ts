@@ -16,7 +16,7 @@ export function smallPlan(purpose, perLevel = 3) {
   }));
 }
 
-export function offsetIn(timeZone, epochMs) {
+function offsetIn(timeZone, epochMs) {
   const wallClock = new Date(epochMs).toLocaleString('sv', { timeZone }).replace(' ', 'T');
   return Math.round((Date.parse(`${wallClock}Z`) - epochMs) / 60_000);
 }

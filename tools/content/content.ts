@@ -6,7 +6,7 @@ import { LEVELS, PURPOSES, type Level, type Purpose } from '../../src/core/word'
 import { parseLexicon, type Entry } from './lexicon';
 import { sourceLines, type Problem, type SourceLine } from './source';
 
-export interface Plan {
+interface Plan {
   purpose: Purpose;
   level: Level;
   file: string;

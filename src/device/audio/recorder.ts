@@ -24,7 +24,7 @@ export interface RawTake {
   decibels: number[];
 }
 
-export type RecorderOutcome = RawTake | 'denied' | 'failed';
+type RecorderOutcome = RawTake | 'denied' | 'failed';
 
 export interface Recorder {
   /** Null while nothing is being recorded. */

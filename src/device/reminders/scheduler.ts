@@ -4,7 +4,7 @@ import type { LocalDate, Moment } from '../../core/dates';
 import { createQueue } from '../../core/queue';
 import { planReminders, type Reminder } from '../../core/reminders';
 
-export type Permission = 'granted' | 'denied' | 'unavailable';
+type Permission = 'granted' | 'denied' | 'unavailable';
 
 export interface ReminderText {
   message: string;
