@@ -26,5 +26,7 @@ export async function playAudio(uri: string, durationMs: number, signal: AbortSi
     clearTimeout(timer);
     player.pause();
     player.remove();
+    // `remove` alone leaves Android's decoder open, and after a few dozen nothing plays.
+    player.release();
   }
 }
