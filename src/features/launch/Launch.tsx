@@ -12,7 +12,7 @@ import { openDay } from '../learner/store';
 import { TabBar } from '../shell/TabBar';
 import { Today } from '../today/Today';
 import { Look } from './Look';
-import { start, useLaunch } from './store';
+import { close, start, useLaunch } from './store';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -43,8 +43,9 @@ export function Launch({ loadRouter }: { loadRouter: () => Promise<ComponentType
 
   useEffect(() => {
     void start();
-    return watchClock(() => void openDay(false));
+    return close;
   }, []);
+  useEffect(() => watchClock(() => void openDay(false)), []);
 
   useEffect(() => {
     if (!started) return;
