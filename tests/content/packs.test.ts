@@ -8,14 +8,14 @@ import { formatPack, parsePack } from '../../src/storage/pack';
 import { createWordLibrary } from '../../src/storage/wordLibrary';
 import { packOnDisk } from '../../tools/samples/packFiles';
 
-it.each(PURPOSES)('%s serves each of its words once, with levels rising', (purpose) => {
+it.each(PURPOSES)('1,826 days of %s give 1,826 different words, with levels rising', (purpose) => {
   const { plan } = packOnDisk(purpose);
   const learner = { settings: newSettings({ targetLang: 'es', refLang: 'en', purpose, level: 1 }, '2027-01-06'), days: new Map(), progress: [] };
-  for (let day = 0; day <= plan.length; day++) {
+  for (let day = 0; day < 1826; day++) {
     learner.days = assignToday(learner, plan, momentAt(Date.parse(addDays('2027-01-06', day)), 0));
   }
   const levels = [...learner.days.values()].map((entry) => entry.level);
-  expect(new Set([...learner.days.values()].map((entry) => entry.wordId)).size).toBe(plan.length);
+  expect(new Set([...learner.days.values()].map((entry) => entry.wordId)).size).toBe(1826);
   expect(levels).toEqual(levels.toSorted());
   expect([levels[0], levels[365], levels[366], levels.at(-1)]).toEqual([1, 1, 2, 5]);
 });

@@ -12,8 +12,7 @@ export interface Targets {
   overlap: number;
 }
 
-/** What the plans hold today. The five-year plan is 366, 8,000 and 0.35; see docs/content.md. */
-export const RELEASED_TARGETS: Targets = { wordsPerLevel: 30, differentWords: 4000, overlap: 0.6 };
+export const FIVE_YEAR_PLAN: Targets = { wordsPerLevel: 366, differentWords: 8000, overlap: 0.35 };
 
 function repeats<T extends Place>(items: T[], keyOf: (item: T) => string, describe: (item: T) => string): Problem[] {
   const firsts = new Map<string, T>();
@@ -54,7 +53,7 @@ function checkPlans({ plans }: Content, targets: Targets): Problem[] {
   const problems = purposes.flatMap(({ lines }) => repeats(lines, (id) => id.text, (id) => `${id.text} is already planned`));
 
   for (const { file, ids } of plans) {
-    if (ids.length < targets.wordsPerLevel) {
+    if (ids.length !== targets.wordsPerLevel) {
       problems.push({ file, line: 1, message: `has ${ids.length} words; a level needs ${targets.wordsPerLevel}` });
     }
   }
