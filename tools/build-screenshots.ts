@@ -7,9 +7,9 @@ import { storedSample, type Sample } from './samples/history';
 
 const DAYS = `${'cccccclccccc.cccccvcc'.repeat(3)}cccccc`;
 const SHOTS: { path: string; dark?: boolean; sample: Partial<Sample> }[] = [
-  { path: '/', sample: { lastWord: 'ticket.n', settings: { targetLang: 'ja' } } },
+  { path: '/', sample: { settings: { targetLang: 'ja' } } },
   { path: '/calendar', dark: true, sample: {} },
-  { path: '/practice/2027-01-27', sample: { takesPerDay: 1, lastWord: 'suitcase.n' } },
+  { path: '/practice/2027-01-27', sample: { takesPerDay: 1 } },
   { path: '/words', dark: true, sample: { purposes: ['food'], settings: { targetLang: 'th' } } },
 ];
 

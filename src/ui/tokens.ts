@@ -54,4 +54,12 @@ export const SCRIM = 'rgba(0, 0, 0, 0.6)';
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
 export const radius = { sm: 10, md: 16, lg: 20, xl: 28, round: 999 } as const;
 export const motion = { quick: 120, calm: 380 } as const;
-export const size = { border: 2, edge: 4, touch: 44, option: 64, column: 520 } as const;
+export const size = {
+  border: 2,
+  edge: 4,
+  touch: 44,
+  option: 64,
+  column: 520,
+  shortScreen: 700,
+  tallScreen: 860,
+} as const;

@@ -19,7 +19,7 @@ export function pronunciationOf(language: Language, { romanisation }: Form): str
 export function Headword({ form, language }: { form: Form; language: Language }): JSX.Element {
   const { width, height } = useWindowDimensions();
   const room = Math.min(width, size.column) - MARGINS;
-  const largest = height < 700 ? 52 : 64;
+  const largest = height < size.shortScreen ? 48 : height < size.tallScreen ? 64 : 76;
   return (
     <View style={styles.headword}>
       {form.kana && form.kana !== form.text.replace(/[？！]/, '') && (

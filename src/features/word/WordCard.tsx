@@ -1,7 +1,7 @@
 /** A day's word: what it is, how it sounds, what it means and how it is used. */
 
 import type { JSX } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { SPEECH_RATES } from '../../core/records';
 import { spokenText } from '../../core/voices';
 import { plainExample } from '../../core/word';
@@ -22,6 +22,7 @@ export function WordCard({ word, entry, targetLang, refLang }: ShownWord): JSX.E
   const styles = useStyles();
   const strings = useStrings();
   const speech = useSpeech(targetLang);
+  const short = useWindowDimensions().height < size.shortScreen;
   const form = word.forms[targetLang];
   return (
     <Card style={layout.grow}>
@@ -50,7 +51,7 @@ export function WordCard({ word, entry, targetLang, refLang }: ShownWord): JSX.E
       <Divider />
       <View style={layout.row}>
         <View style={[layout.fill, styles.examples]}>
-          <Example testID="example" variant="lead" word={word} language={targetLang} />
+          <Example testID="example" variant={short ? 'body' : 'lead'} word={word} language={targetLang} />
           <Example testID="example-translation" tone="soft" word={word} language={refLang} />
         </View>
         {speech.state !== 'missing' && (
