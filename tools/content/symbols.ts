@@ -27,7 +27,7 @@ const NOTATIONS: Record<Language, Notation> = {
   ja: { unit: /[aiueo]\u0304?|[bcdfghjkmnprstvwyz' -]/g },
   ko: { unit: /[abcdeghijklmnoprstuwy -]/g },
   de: {
-    unit: /(?:a[ɪʊ]|ɔʏ|ɛɪ|[ɐiu])\u032f|[aɑɛɔoœ]\u0303ː?|[aɛeiouyøœ]ː|c\u0327|[pbtdkɡfvszʃʒxhmnŋlʁjwθʔaɛeɪiɔoʊuʏyœøəɐˈˌ ]/g,
+    unit: /(?:a[ɪʊ]|ɔʏ|ɛɪ|[ɐiu])\u032f|[aɑɛɔoœ]\u0303ː?|[aɛeiɔouyøœ]ː|c\u0327|[pbtdkɡfvszʃʒxhmnŋlʁjwθʔaɛeɪiɔoʊuʏyœøəɐˈˌ ]/g,
     nucleus: /[aɑɛeɪiɔoʊuʏyœøəɐ](?!\u032f)/g,
   },
   pt: { unit: /[ɐeioujw]\u0303|[pbtdkɡfvszʃʒmnɲlʎɾʁjwaɐeɛioɔuˈˌ ]/g, nucleus: /[aɐeɛioɔu]/g },
