@@ -50,5 +50,6 @@ export function JournalField({
 }
 
 const styles = StyleSheet.create({
-  field: { flex: 1, minHeight: 120, textAlignVertical: 'top' },
+  // With no height of its own it would grow with its text, and on iOS the page does not follow the caret.
+  field: { flexGrow: 1, height: 120, textAlignVertical: 'top' },
 });
