@@ -10,14 +10,20 @@ export type PackName = Purpose | 'retired';
 export interface Pack {
   plan: readonly Slot[];
   word(id: string): Word | undefined;
+  /** Parses less than `word` and keeps nothing, for going through years of words. */
+  forms(id: string): Word['forms'] | undefined;
 }
 
 export interface PackedWord extends Word, Slot {
   purpose: PackName;
 }
 
+const FORMS = '"forms":';
+
 export function formatPack(words: PackedWord[]): string {
-  const lines = words.map(({ id, level, seq, ...rest }) => JSON.stringify({ id, level, seq, ...rest }));
+  const lines = words.map(({ id, level, seq, forms, examples, ...rest }) =>
+    JSON.stringify({ id, level, seq, ...rest, forms, examples }),
+  );
   return `[\n${lines.join(',\n')}\n]\n`;
 }
 
@@ -44,6 +50,12 @@ export function parsePack(text: string): Pack {
         parsed.set(id, JSON.parse(text.slice(start, end + 1)));
       }
       return parsed.get(id);
+    },
+    forms(id) {
+      const start = starts.get(id);
+      if (start === undefined) return undefined;
+      const from = text.indexOf(FORMS, start) + FORMS.length;
+      return JSON.parse(text.slice(from, text.indexOf(',"examples":', from)));
     },
   };
 }

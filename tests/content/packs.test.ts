@@ -24,6 +24,8 @@ it('a pack read line by line is the same as one parsed whole', () => {
   const whole = JSON.parse(readFileSync('content/packs/food.pack', 'utf8'));
   const pack = packOnDisk('food');
   expect(pack.plan.map(({ id }) => pack.word(id))).toEqual(whole);
+  expect(pack.plan.map(({ id }) => pack.forms(id))).toEqual(whole.map(({ forms }) => forms));
+  expect(pack.forms('no_such_word.n')).toBeUndefined();
   expect(pack.plan).toEqual(whole.map(({ id, level, seq }) => ({ id, level, seq })));
 });
 

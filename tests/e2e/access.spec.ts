@@ -16,7 +16,7 @@ function layoutFaults() {
       '[role=button], [role=radio], [role=tab], [role=switch], input, textarea',
     );
     if (isTarget && Math.min(width, height) < 43.5) faults.push(`too small: ${name(element)}`);
-    const isText = element.matches('[lang]') && element.textContent;
+    const isText = element.matches('[dir]') && element.textContent;
     if ((isText || isTarget) && (left < -0.5 || right > innerWidth + 0.5))
       faults.push(`off screen: ${name(element)}`);
     if (isText && element.scrollWidth > element.clientWidth + 1) faults.push(`overflows: ${name(element)}`);

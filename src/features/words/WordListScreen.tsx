@@ -7,6 +7,7 @@ import { layout } from '../../ui/components/layout';
 import { Screen } from '../../ui/components/Screen';
 import { useStrings } from '../../ui/look';
 import { space } from '../../ui/tokens';
+import { useRows } from './useRows';
 import { WordList } from './WordList';
 
 export function WordListScreen(): JSX.Element {
@@ -14,6 +15,8 @@ export function WordListScreen(): JSX.Element {
   const [typed, setTyped] = useState('');
   // The letter shows at once and the results follow, so quick typing never waits for them.
   const query = useDeferredValue(typed);
+  const searching = query !== typed;
+  const rows = useRows(searching);
 
   return (
     <Screen aboveTabs fixed title={strings.title}>
@@ -30,8 +33,8 @@ export function WordListScreen(): JSX.Element {
           clearButtonMode="while-editing"
         />
       </View>
-      <View aria-busy={query !== typed} style={layout.fill}>
-        <WordList query={query} />
+      <View aria-busy={searching} style={layout.fill}>
+        <WordList {...rows} query={query} />
       </View>
     </Screen>
   );

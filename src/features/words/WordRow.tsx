@@ -3,7 +3,6 @@
 import { router } from 'expo-router';
 import { memo, type JSX } from 'react';
 import { View } from 'react-native';
-import type { Word } from '../../core/word';
 import { Icon } from '../../ui/components/Icon';
 import { layout } from '../../ui/components/layout';
 import { Tappable } from '../../ui/components/Tappable';
@@ -11,18 +10,18 @@ import { Text } from '../../ui/components/Text';
 import { themedStyles, useStrings } from '../../ui/look';
 import { dayTitle } from '../../ui/strings/dates';
 import { size, space } from '../../ui/tokens';
-import type { Row } from './rows';
+import type { Listing, Row } from './rows';
 
 export const WordRow = memo(function WordRow({
   entry,
   targetLang,
   refLang,
-  word,
-}: Row & { word?: Word }): JSX.Element {
+  listing,
+}: Row & { listing?: Listing }): JSX.Element {
   const styles = useStyles();
   const strings = useStrings();
   const learned = entry.status === 'completed';
-  const [text, translation] = [word?.forms[targetLang].text ?? '…', word?.forms[refLang].text ?? ''];
+  const { text = '…', translation = '' } = listing ?? {};
   const details = `${dayTitle(strings, entry.date)} · ${strings.level(entry.level)}`;
   return (
     <Tappable

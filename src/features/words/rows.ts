@@ -1,4 +1,4 @@
-/** The word list's rows. A row's word and search keys are worked out when first needed, then kept. */
+/** The word list's rows. What a row shows and is found by is worked out when first needed, then kept. */
 
 import { languagesOf, type LanguagePair } from '../../core/day';
 import type { LocalDate } from '../../core/dates';
@@ -18,20 +18,31 @@ export function rowsOf(days: Days, languages: LanguagePair, today: LocalDate): R
     .map((entry) => ({ entry, ...languagesOf(entry, languages, today) }));
 }
 
-const found = new Map<string, Word | undefined>();
-const keys = new Map<string, SearchKeys>();
-
-export function wordOf({ wordId, purpose }: DayEntry): Word | undefined {
-  return words.loaded(purpose)?.word(wordId) ?? found.get(wordId);
+export interface Listing {
+  text: string;
+  translation: string;
+  keys: SearchKeys;
 }
 
-export async function fetchWord(entry: DayEntry): Promise<void> {
-  found.set(entry.wordId, await words.find(entry.wordId, entry.purpose));
+const listings = new Map<string, Listing>();
+
+const idOf = ({ entry, targetLang, refLang }: Row): string => `${entry.wordId} ${targetLang} ${refLang}`;
+
+function remember(row: Row, forms: Word['forms'] | undefined): Listing | undefined {
+  if (!forms) return undefined;
+  const [target, reference] = [forms[row.targetLang], forms[row.refLang]];
+  const listing = { text: target.text, translation: reference.text, keys: searchKeys(target, reference) };
+  listings.set(idOf(row), listing);
+  return listing;
 }
 
-export function keysOf({ entry, targetLang, refLang }: Row): SearchKeys | undefined {
-  const id = `${entry.wordId} ${targetLang} ${refLang}`;
-  const word = keys.has(id) ? undefined : wordOf(entry);
-  if (word) keys.set(id, searchKeys(word.forms[targetLang], word.forms[refLang]));
-  return keys.get(id);
+export const isListed = (row: Row): boolean => listings.has(idOf(row));
+
+/** Nothing while the word's pack is not in memory. */
+export function listingOf(row: Row): Listing | undefined {
+  return listings.get(idOf(row)) ?? remember(row, words.loaded(row.entry.purpose)?.forms(row.entry.wordId));
+}
+
+export async function fetchListing(row: Row): Promise<void> {
+  remember(row, (await words.find(row.entry.wordId, row.entry.purpose))?.forms);
 }

@@ -1,6 +1,6 @@
 /** Line icons on a 24-point grid. They are decoration: the control around one carries the label. */
 
-import type { JSX } from 'react';
+import { memo, type JSX } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { usePalette } from '../look';
 
@@ -37,7 +37,7 @@ interface IconProps {
   filled?: boolean;
 }
 
-export function Icon({ name, tone = 'ink', size = 22, filled }: IconProps): JSX.Element {
+export const Icon = memo(function Icon({ name, tone = 'ink', size = 22, filled }: IconProps): JSX.Element {
   const color = usePalette()[tone];
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" style={{ flexShrink: 0 }} aria-hidden>
@@ -51,4 +51,4 @@ export function Icon({ name, tone = 'ink', size = 22, filled }: IconProps): JSX.
       />
     </Svg>
   );
-}
+});

@@ -68,7 +68,8 @@ export function Text({
     <NativeText
       {...rest}
       {...(rank && { role: 'heading', 'aria-level': rank })}
-      {...{ lang: LANGUAGE_TAGS[shown] }}
+      // The page has the interface language already, and react-native-web is slow over each tag.
+      {...(shown !== interfaceLanguage && { lang: LANGUAGE_TAGS[shown] })}
       accessibilityLanguage={LANGUAGE_TAGS[shown]}
       maxFontSizeMultiplier={scale}
       style={[
