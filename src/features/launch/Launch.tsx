@@ -8,6 +8,7 @@ import { useEffect, useState, type ComponentType, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { watchClock } from '../../device/clock';
+import { nextPaint } from '../../ui/nextPaint';
 import { openDay } from '../learner/store';
 import { TabBar } from '../shell/TabBar';
 import { Today } from '../today/Today';
@@ -21,8 +22,6 @@ const METRICS = initialWindowMetrics ?? {
   frame: { x: 0, y: 0, width: 0, height: 0 },
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
 };
-const nextPaint = (): Promise<void> =>
-  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 const stay = (): void => {};
 
 function FirstFrame(): JSX.Element {

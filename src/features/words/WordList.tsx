@@ -28,7 +28,7 @@ export const WordList = memo(function WordList({
     return !matches || (!!listing && matches(listing.keys));
   }
 
-  // Until the end comes into view only a screenful is looked for, so a keystroke costs the same in year five.
+  // Until the end comes into view only a screenful is looked for, so a keystroke seldom walks the whole history.
   const search = `${filter.level} ${filter.status} ${query}`;
   const [scrolledIn, setScrolledIn] = useState<string | null>(null);
   const shown: Row[] = [];

@@ -1,6 +1,7 @@
 /** The list's rows. Their words and search keys load in short slices, newest first, so that neither opening the list nor typing waits for five years of them. */
 
 import { useEffect, useMemo, useState } from 'react';
+import { nextPaint } from '../../ui/nextPaint';
 import { useLearner, useNow } from '../learner/store';
 import { attempt } from '../shell/notices';
 import { fetchListing, isListed, listingOf, rowsOf, type Row } from './rows';
@@ -31,13 +32,12 @@ export function useRows(busy: boolean): Rows {
     if (busy) return;
     let wanted = true;
     void attempt(async () => {
-      // What is on screen is painted first.
-      await new Promise(requestAnimationFrame);
+      await nextPaint();
       const waiting = rows.filter((row) => !isListed(row));
       // A row of each purpose goes first: once its pack is in, a search can reach all of that purpose's words.
       const samples = new Map(waiting.map((row) => [row.entry.purpose, row])).values();
       for (const [index, row] of [...samples, ...waiting].entries()) {
-        if (index % SLICE_ROWS === 0) await pause();
+        if (index > 0 && index % SLICE_ROWS === 0) await pause();
         if (!wanted) return;
         if (!listingOf(row)) {
           await fetchListing(row);
